@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import type { Language } from './language';
+import { isUrgent, LEVEL_NAMES, type Level } from './levels';
+import { postalCodeSchema } from './postal-codes';
+import { warningSchema, type Warning } from './warning';
+
+/** Android's notification channels. */
+export const CHANNELS = { ordinary: 'warnings', urgent: 'urgent-warnings' } as const;
+export const channelOf = (level: Level) => (isUrgent(level) ? CHANNELS.urgent : CHANNELS.ordinary);
+
+/** Enough of a warning to list it before the API answers. Its texts may be shortened. */
+export const pushedWarningSchema = warningSchema
+  .pick({ id: true, source: true, level: true, headline: true, instruction: true, issuer: true, onset: true, expires: true, updatedAt: true })
+  .extend({ kind: z.literal('warning'), postalCode: postalCodeSchema.describe('The registered code that matched') });
+export type PushedWarning = z.infer<typeof pushedWarningSchema>;
+
+export const pushDataSchema = z.discriminatedUnion('kind', [pushedWarningSchema, z.object({ kind: z.literal('test') })]);
+export type PushData = z.infer<typeof pushDataSchema>;
+
+/** A push as the app sees it on every channel, and the data of the live stream's `push` event. */
+export const pushSchema = z.object({ title: z.string(), body: z.string(), data: pushDataSchema });
+export type Push = z.infer<typeof pushSchema>;
+
+/** What a notification says, whether the server pushes it or the phone raises it. */
+export const alertText = (warning: Pick<Warning, 'level' | 'headline' | 'instruction'>, where: string, language: Language) => ({
+  title: `${LEVEL_NAMES[language][warning.level]} · ${where}`,
+  body: warning.instruction ? `${warning.headline}\n${warning.instruction}` : warning.headline,
+});

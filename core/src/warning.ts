@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { contains, pointSchema, shapeSchema, type Point } from './geometry';
+import { levelSchema } from './levels';
+import { postalCodeSchema } from './postal-codes';
+
+export const timeSchema = z.iso.datetime({ offset: true, error: 'must be a time with its offset, such as 2027-01-06T08:00:00+01:00' });
+
+/** Safe in a path, and short enough to be a notification's id and collapse id. */
+export const warningIdSchema = z.string().regex(/^[\w-]{1,64}$/, 'must be a warning id');
+
+export const warningSchema = z.object({
+  id: warningIdSchema,
+  sourceId: z.string(),
+  source: z.enum(['authority', 'federal', 'weather']),
+  msgType: z.enum(['alert', 'update', 'cancel']),
+  level: levelSchema,
+  headline: z.string(),
+  text: z.string(),
+  instruction: z.string().nullable(),
+  issuer: z.string(),
+  postalCodes: z.array(postalCodeSchema).describe('Every affected code'),
+  polygon: shapeSchema.nullable(),
+  onset: timeSchema,
+  expires: timeSchema.nullable(),
+  updatedAt: timeSchema,
+  status: z.enum(['active', 'expired', 'cancelled']),
+  namedCodes: z.array(postalCodeSchema).describe('The codes that the issuer named, as opposed to those derived from the polygon'),
+  center: pointSchema.describe('A point inside the area'),
+  formerIds: z.array(warningIdSchema).describe('Warnings that this one continues, by a merge or a split'),
+  revision: z.string().describe('Differs between warnings, between languages, and whenever any other field changes'),
+});
+export type Warning = z.infer<typeof warningSchema>;
+
+export const isActive = (warning: Pick<Warning, 'status' | 'expires'>, now: number) =>
+  warning.status === 'active' && (warning.expires === null || Date.parse(warning.expires) > now);
+
+/** Whether a warning is listed for a location: by its postal code, or by its point. */
+export const appliesTo = (warning: Pick<Warning, 'postalCodes' | 'polygon'>, postalCode: string | null, point: Point | null) =>
+  (postalCode !== null && warning.postalCodes.includes(postalCode)) ||
+  (point !== null && warning.polygon !== null && contains(warning.polygon, point));
+
+type Ranked = Pick<Warning, 'id' | 'level' | 'updatedAt'>;
+
+/** Highest level first, then newest. */
+export const byUrgency = (a: Ranked, b: Ranked) =>
+  b.level - a.level || Date.parse(b.updatedAt) - Date.parse(a.updatedAt) || (a.id < b.id ? -1 : Number(a.id > b.id));
