@@ -1,0 +1,46 @@
+// Builds whatever is missing or stale.
+import { execSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+const STEPS = [
+  {
+    name: 'postal-code outlines',
+    inputs: ['core/src', 'server/scripts', 'server/src/areas'],
+    outputs: ['dist/geography', 'app/generated'],
+    command: 'tsx server/scripts/build-geography.ts',
+  },
+  {
+    name: 'server',
+    inputs: ['core/src', 'server/src', 'server/test', 'scripts', 'package.json'],
+    outputs: ['dist/server', '.cache/test'],
+    command: 'tsx scripts/bundle-server.ts',
+  },
+  {
+    name: 'browser app',
+    inputs: ['core/src', 'app/src', 'app/assets', 'app/generated', 'app/App.tsx', 'app/index.ts', 'app/app.config.ts'],
+    outputs: ['dist/web'],
+    command: 'expo export app --platform web --output-dir ../dist/web',
+  },
+];
+
+const filesIn = (path: string): string[] =>
+  statSync(path).isFile() ? [path] : readdirSync(path).flatMap((name) => (/__tests__|\.test\./.test(name) ? [] : filesIn(join(path, name))));
+
+function fingerprint(inputs: string[]) {
+  const hash = createHash('sha256');
+  for (const file of ['package-lock.json', ...inputs].flatMap(filesIn)) hash.update(file).update(readFileSync(file));
+  return hash.digest('hex');
+}
+
+mkdirSync('.cache/built', { recursive: true });
+for (const { name, inputs, outputs, command } of STEPS) {
+  const stamp = join('.cache/built', name);
+  const current = fingerprint(inputs);
+  if ([stamp, ...outputs].every(existsSync) && readFileSync(stamp, 'utf8') === current) continue;
+  console.error(`Building the ${name}…`);
+  // Progress goes to standard error, so that `npm pack` prints only its file name.
+  execSync(command, { stdio: ['ignore', 2, 2], env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } });
+  writeFileSync(stamp, current);
+}
