@@ -66,7 +66,8 @@ function ringContains(ring: Ring, point: Point) {
   for (let at = 1; at < ring.length; at++) {
     const from = ring[at - 1]!;
     const to = ring[at]!;
-    if (from[1] > lat !== to[1] > lat && lon < from[0] + ((to[0] - from[0]) * (lat - from[1])) / (to[1] - from[1])) inside = !inside;
+    if (from[1] > lat !== to[1] > lat && lon < from[0] + ((to[0] - from[0]) * (lat - from[1])) / (to[1] - from[1]))
+      inside = !inside;
   }
   return inside;
 }
@@ -97,7 +98,8 @@ export function distanceToBorderM(shape: Shape, point: Point, limitM = Infinity)
   let least = Infinity;
   for (const rings of polygonsOf(shape)) {
     for (const ring of rings) {
-      if (distanceToBoundsM(ringBounds(ring), point) <= Math.min(least, limitM)) least = Math.min(least, distanceToRingM(ring, point));
+      if (distanceToBoundsM(ringBounds(ring), point) <= Math.min(least, limitM))
+        least = Math.min(least, distanceToRingM(ring, point));
     }
   }
   return least <= limitM ? least : Infinity;

@@ -1,4 +1,4 @@
-import { decode, encode } from '@googlemaps/polyline-codec';
+import polyline from '@mapbox/polyline';
 import { z } from 'zod';
 import { boundsAround, distanceToBoundsM, polygonsOf, type Bounds, type Point, type Position, type Shape } from './geometry';
 import { postalCodeInfoSchema, type PostalArea } from './postal-codes';
@@ -41,11 +41,11 @@ export function tilesAround(point: Point, metres: number) {
 }
 
 /** A shape as encoded polylines, one per ring, to about 10 m. */
-export const packShape = (shape: Shape) => polygonsOf(shape).map((rings) => rings.map((ring) => encode(ring, DECIMALS)));
+export const packShape = (shape: Shape) => polygonsOf(shape).map((rings) => rings.map((ring) => polyline.encode(ring, DECIMALS)));
 
 export const unpackShape = (polygons: string[][]): Shape => ({
   type: 'MultiPolygon',
-  coordinates: polygons.map((rings) => rings.map((ring) => decode(ring, DECIMALS) as Position[])),
+  coordinates: polygons.map((rings) => rings.map((ring) => polyline.decode(ring, DECIMALS) as Position[])),
 });
 
 export const areasOfTile = (tile: OutlineTile): PostalArea[] =>

@@ -10,7 +10,17 @@ export const channelOf = (level: Level) => (isUrgent(level) ? CHANNELS.urgent : 
 
 /** Enough of a warning to list it before the API answers. Its texts may be shortened. */
 export const pushedWarningSchema = warningSchema
-  .pick({ id: true, source: true, level: true, headline: true, instruction: true, issuer: true, onset: true, expires: true, updatedAt: true })
+  .pick({
+    id: true,
+    source: true,
+    level: true,
+    headline: true,
+    instruction: true,
+    issuer: true,
+    onset: true,
+    expires: true,
+    updatedAt: true,
+  })
   .extend({ kind: z.literal('warning'), postalCode: postalCodeSchema.describe('The registered code that matched') });
 export type PushedWarning = z.infer<typeof pushedWarningSchema>;
 
@@ -26,3 +36,8 @@ export const alertText = (warning: Pick<Warning, 'level' | 'headline' | 'instruc
   title: `${LEVEL_NAMES[language][warning.level]} · ${where}`,
   body: warning.instruction ? `${warning.headline}\n${warning.instruction}` : warning.headline,
 });
+
+export const TEST_PUSH: Record<Language, Push> = {
+  en: { title: 'Test notification', body: 'This is only a test. There is no danger.', data: { kind: 'test' } },
+  de: { title: 'Testbenachrichtigung', body: 'Dies ist nur ein Test. Es besteht keine Gefahr.', data: { kind: 'test' } },
+};

@@ -23,7 +23,13 @@ const inGermany = fc.record({ lat: between(47, 55), lon: between(6, 15) });
 
 function squareRing(center, metres) {
   const [west, south, east, north] = boundsAround(center, metres);
-  return [[west, south], [east, south], [east, north], [west, north], [west, south]];
+  return [
+    [west, south],
+    [east, south],
+    [east, north],
+    [west, north],
+    [west, south],
+  ];
 }
 const square = (center, ...sizes) => ({ type: 'Polygon', coordinates: sizes.map((metres) => squareRing(center, metres)) });
 const northOf = (point, metres) => ({ ...point, lat: boundsAround(point, metres)[3] });

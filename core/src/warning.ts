@@ -3,7 +3,10 @@ import { contains, pointSchema, shapeSchema, type Point } from './geometry';
 import { levelSchema } from './levels';
 import { postalCodeSchema } from './postal-codes';
 
-export const timeSchema = z.iso.datetime({ offset: true, error: 'must be a time with its offset, such as 2027-01-06T08:00:00+01:00' });
+export const timeSchema = z.iso.datetime({
+  offset: true,
+  error: 'must be a time with its offset, such as 2027-01-06T08:00:00+01:00',
+});
 
 /** Safe in a path, and short enough to be a notification's id and collapse id. */
 export const warningIdSchema = z.string().regex(/^[\w-]{1,64}$/, 'must be a warning id');

@@ -1,0 +1,26 @@
+import { createHash, timingSafeEqual } from 'node:crypto';
+import { Refusal } from '../errors';
+import { readPublished } from '../feeds/published';
+import type { Settings } from '../settings';
+import type { Follower } from '../warnings/follower';
+import type { Api } from './app';
+
+// The largest real message has 1.7 MB.
+const BODY_LIMIT_BYTES = 10 * 1024 * 1024;
+
+const digest = (text = '') => createHash('sha256').update(text).digest();
+
+export function publishRoutes(api: Api, { settings: { PUBLISH_TOKEN }, follower }: { settings: Settings; follower: Follower }) {
+  void api.register(async (scope) => {
+    scope.addHook('onRequest', async ({ headers }) => {
+      if (!PUBLISH_TOKEN) throw new Refusal('unauthorized', 'Publishing is off, because the server has no PUBLISH_TOKEN');
+      if (!timingSafeEqual(digest(headers.authorization), digest(`Bearer ${PUBLISH_TOKEN}`)))
+        throw new Refusal('unauthorized', 'The token is wrong');
+    });
+    scope.removeAllContentTypeParsers();
+    scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_, bytes, done) => done(null, bytes));
+    scope.post<{ Body?: Buffer }>('/publish', { bodyLimit: BODY_LIMIT_BYTES }, ({ body }) =>
+      follower.accept(readPublished(body ?? Buffer.of())),
+    );
+  });
+}

@@ -1,0 +1,110 @@
+import { createHash } from 'node:crypto';
+import { setImmediate as breathe } from 'node:timers/promises';
+import {
+  boundsAround,
+  isWithin,
+  packShape,
+  pickPostalArea,
+  polygonsOf,
+  RESOLVE_REACH_M,
+  tileBounds,
+  type Bounds,
+  type OutlineTile,
+  type Point,
+  type PostalArea,
+  type PostalCodeInfo,
+  type Ring,
+  type Shape,
+} from '@disaster-warning/core';
+import Flatbush from 'flatbush';
+import type { Settings } from '../settings';
+import { loadOutlines } from './outlines';
+import { overlapWith } from './overlap';
+import { boundsOfPolygons, pointInside } from './scanlines';
+import { simplified } from './simplify';
+import type { StatedArea } from './stated-area';
+
+const WARNING_TOLERANCE_M = 40;
+const OUTLINE_TOLERANCE_M = 15;
+const BREATHE_EVERY_MS = 10;
+
+export type Geography = ReturnType<typeof openGeography>;
+export type Coverage = { postalCodes: string[]; touchedCodes: string[]; polygon: Shape | null; center: Point };
+
+const infoOf = ({ postalCode, name, lat, lon }: PostalArea): PostalCodeInfo => ({ postalCode, name, lat, lon });
+const enclosingArea = (polygons: Ring[][]) => polygons.filter((rings) => pointInside([rings]));
+
+export function openGeography({ settings }: { settings: Settings }) {
+  const { source, areas, successors, polygonsOfKey } = loadOutlines(settings);
+  const byOutline = new Map<Shape, PostalArea[]>();
+  for (const area of areas.values()) byOutline.set(area.outline, [...(byOutline.get(area.outline) ?? []), area]);
+  const outlines = [...byOutline].map(([outline, codes]) => ({ outline, codes, bounds: boundsOfPolygons(polygonsOf(outline)) }));
+  const index = new Flatbush(outlines.length);
+  for (const { bounds } of outlines) index.add(...bounds);
+  index.finish();
+  const outlinesIn = (bounds: Bounds) => index.search(...bounds).map((at) => outlines[at]!);
+  const version = createHash('sha1')
+    .update(String(outlines.map(({ bounds }) => bounds)))
+    .digest('hex')
+    .slice(0, 8);
+
+  const currentCode = (code: string) => successors.get(code) ?? code;
+
+  function resolve(point: Point) {
+    const area = pickPostalArea(
+      outlinesIn(boundsAround(point, RESOLVE_REACH_M)).flatMap(({ codes }) => codes),
+      point,
+    );
+    return area && infoOf(area);
+  }
+
+  /** The postal codes that an area reaches, or nothing if it is no area at all. Requests are served meanwhile. */
+  async function cover(stated: StatedArea): Promise<Coverage | undefined> {
+    const named = stated.postalCodes.map(currentCode);
+    const drawn = enclosingArea(stated.polygons);
+    const polygons = drawn.length > 0 || stated.postalCodes.length > 0 ? drawn : [...new Set(stated.keys)].flatMap(polygonsOfKey);
+    const center = pointInside(polygons) ?? areas.get(named[0] ?? '');
+    if (!center) return undefined;
+
+    const [reached, touched] = [new Set(named), new Set(named)];
+    const overlap = polygons.length > 0 && overlapWith(polygons);
+    let breathedAt = performance.now();
+    for (const { outline, bounds, codes } of overlap ? outlinesIn(boundsOfPolygons(polygons)) : []) {
+      const found = overlap && overlap(outline, bounds);
+      for (const { postalCode } of found === 'apart' ? [] : codes) {
+        touched.add(postalCode);
+        if (found === 'reaches') reached.add(postalCode);
+      }
+      if (performance.now() - breathedAt > BREATHE_EVERY_MS) breathedAt = await breathe().then(() => performance.now());
+    }
+    return {
+      postalCodes: [...reached].sort(),
+      touchedCodes: [...touched],
+      polygon: overlap ? simplified(polygons, WARNING_TOLERANCE_M) : null,
+      center: { lat: center.lat, lon: center.lon },
+    };
+  }
+
+  return {
+    source,
+    version,
+    resolve,
+    cover,
+    currentCode,
+    find(code: string) {
+      const area = areas.get(currentCode(code));
+      return area && infoOf(area);
+    },
+    codesNear: (point: Point, metres: number) =>
+      outlinesIn(boundsAround(point, metres))
+        .filter(({ outline }) => isWithin(outline, point, metres))
+        .flatMap(({ codes }) => codes.map(({ postalCode }) => postalCode)),
+    tile: (id: string): OutlineTile => ({
+      version,
+      outlines: outlinesIn(tileBounds(id)).map(({ outline, codes }) => ({
+        codes: codes.map(infoOf),
+        polygons: packShape(simplified(polygonsOf(outline), OUTLINE_TOLERANCE_M)),
+      })),
+    }),
+  };
+}

@@ -1,0 +1,55 @@
+import { METRES_PER_DEGREE, metresPerLonDegree, polygonsOf, type Bounds, type Ring, type Shape } from '@disaster-warning/core';
+import { boundsOfPolygons, lengthOf, scan, shared, widthsOf, type Spans } from './scanlines';
+
+// An overlap counts if it holds a box of 200 m by 150 m, or is 2% of either area. Anything less is a border sliver.
+const ROW_STEP = 100 / METRES_PER_DEGREE;
+const BOX_WIDTH_M = 150;
+const SHARE = 0.02;
+const LEAST_ROWS = 24;
+
+const areaOf = (rows: Map<number, Spans>, step: number) =>
+  [...rows.values()].reduce((sum, spans) => sum + lengthOf(spans), 0) * step;
+const stepFor = ([, south, , north]: Bounds) => Math.max(1e-7, Math.min(ROW_STEP, (north - south) / LEAST_ROWS));
+
+/** Prepares a warned area, and returns the test of how far it reaches into an outline. */
+export function overlapWith(warned: Ring[][]) {
+  const parts = warned.map((rings) => ({ rings, bounds: boundsOfPolygons([rings]) }));
+  const ownStep = stepFor(boundsOfPolygons(warned));
+  const ownRows = scan(warned, ownStep);
+  const warnedArea = areaOf(ownRows, ownStep);
+
+  return (outline: Shape, bounds: Bounds): 'reaches' | 'touches' | 'apart' => {
+    const [west, south, east, north] = bounds;
+    const near = parts.filter(({ bounds: [w, s, e, n] }) => w <= east && e >= west && s <= north && n >= south);
+    if (near.length === 0) return 'apart';
+    // A small part of a large warning, or a small outline, would slip between coarse rows.
+    const step = Math.min(ownStep, stepFor(bounds), Math.max(ROW_STEP / 8, stepFor(tallest(near))));
+    const warnedRows =
+      step === ownStep
+        ? ownRows
+        : scan(
+            near.map(({ rings }) => rings),
+            step,
+            south,
+            north,
+          );
+    const outlineRows = scan(polygonsOf(outline), step);
+    const boxWidth = BOX_WIDTH_M / metresPerLonDegree(south);
+    const perRowStep = Math.round(ROW_STEP / step);
+    const overlap = new Map<number, Spans>();
+    const rowOf = (row: number) => overlap.get(row) ?? [];
+    for (const [row, spans] of outlineRows) {
+      overlap.set(row, shared(spans, warnedRows.get(row) ?? []));
+      for (const apart of [perRowStep, -perRowStep]) {
+        const box = shared(shared(rowOf(row), rowOf(row + apart)), rowOf(row + 2 * apart));
+        if (widthsOf(box).some((width) => width >= boxWidth)) return 'reaches';
+      }
+    }
+    const area = areaOf(overlap, step);
+    if (area === 0) return 'apart';
+    return area >= SHARE * Math.min(warnedArea, areaOf(outlineRows, step)) ? 'reaches' : 'touches';
+  };
+}
+
+const tallest = (parts: { bounds: Bounds }[]): Bounds =>
+  parts.map(({ bounds }) => bounds).reduce((a, b) => (a[3] - a[1] > b[3] - b[1] ? a : b));

@@ -1,0 +1,8 @@
+import { pino, type Logger } from 'pino';
+import type { Settings } from './settings';
+
+/** Nothing that says who is where goes in: no position, postal code, installId, token or client address. */
+export type Log = Logger;
+
+export const createLog = (settings: Pick<Settings, 'LOG_LEVEL'>): Log =>
+  pino({ level: settings.LOG_LEVEL, base: null, timestamp: pino.stdTimeFunctions.isoTime }, process.stdout);

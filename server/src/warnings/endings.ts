@@ -1,0 +1,33 @@
+import type { Transaction } from 'kysely';
+import type { Database, Tables } from '../storage/database';
+
+const ABSENCE_MS = 10 * 60_000;
+export const HOLD_MS = 6 * 3_600_000;
+const PURGE_AFTER_MS = 7 * 24 * 3_600_000;
+
+/** Ends warnings that a healthy list has stopped naming. A list that empties at once is taken for a fault at first. */
+export async function endAbsent(trx: Transaction<Tables>, list: string, entryIds: string[]) {
+  const now = Date.now();
+  const live = trx.updateTable('messages').where('state', '=', 'live').where('list', '=', list);
+  await live.set({ dropAt: null }).where('entryId', 'in', entryIds).where('dropAt', 'is not', null).execute();
+  const missing = live.where('entryId', 'not in', entryIds);
+  await missing
+    .set({ dropAt: now + (entryIds.length === 0 ? HOLD_MS : ABSENCE_MS) })
+    .where('dropAt', 'is', null)
+    .execute();
+  await missing.set({ state: 'absent', changedAt: now, content: null }).where('dropAt', '<=', now).execute();
+  await trx.deleteFrom('seen').where('list', '=', list).where('entryId', 'not in', entryIds).execute();
+}
+
+export async function purgeEnded(database: Database) {
+  const before = Date.now() - PURGE_AFTER_MS;
+  await database
+    .deleteFrom('messages')
+    .where('changedAt', '<', before)
+    .where((where) => where.or([where('state', '!=', 'live'), where('expires', '<', new Date(before).toISOString())]))
+    .execute();
+  await database
+    .deleteFrom('announcements')
+    .where('warningId', 'not in', database.selectFrom('messages').select('warningId'))
+    .execute();
+}
