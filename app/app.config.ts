@@ -1,0 +1,66 @@
+import type { ExpoConfig } from 'expo/config';
+
+const { APP_ID = 'org.example.disasterwarning', GOOGLE_MAPS_API_KEY, GOOGLE_SERVICES_FILE } = process.env;
+const NAVY = '#0B013B';
+
+const PURPOSES = {
+  en: {
+    whileUsing: 'Your location selects the warnings that apply where you are. Your exact position never leaves this phone.',
+    always: 'Allow “Always” to be alerted on entering a danger area while the app is closed.',
+  },
+  de: {
+    whileUsing: 'Ihr Standort bestimmt, welche Warnungen für Sie gelten. Ihre genaue Position verlässt dieses Telefon nie.',
+    always: 'Mit „Immer“ werden Sie auch bei geschlossener App gewarnt, wenn Sie ein Gefahrengebiet betreten.',
+  },
+};
+
+const localised = ({ whileUsing, always }: typeof PURPOSES.en) => ({
+  ios: { NSLocationWhenInUseUsageDescription: whileUsing, NSLocationAlwaysAndWhenInUseUsageDescription: always },
+});
+
+const config: ExpoConfig = {
+  name: 'Disaster Warning Alert',
+  slug: 'disaster-warning-alert',
+  version: '0.1.0',
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  locales: { en: localised(PURPOSES.en), de: localised(PURPOSES.de) },
+  ios: { bundleIdentifier: APP_ID, entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true } },
+  android: {
+    package: APP_ID,
+    googleServicesFile: GOOGLE_SERVICES_FILE,
+    // A backup would carry the position and the installId off the phone.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: NAVY,
+    },
+    blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'].map(
+      (name) => `android.permission.${name}`,
+    ),
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  extra: { hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY) },
+  plugins: [
+    ['expo-localization', { supportedLocales: ['de', 'en'] }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: NAVY }],
+    ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 200, backgroundColor: NAVY }],
+    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: PURPOSES.en.whileUsing,
+        locationAlwaysAndWhenInUsePermission: PURPOSES.en.always,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: false,
+      },
+    ],
+  ],
+};
+
+export default config;

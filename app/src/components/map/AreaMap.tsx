@@ -1,0 +1,81 @@
+import { polygonsOf, type Point, type Ring } from '@disaster-warning/core';
+import Constants from 'expo-constants';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+import MapView, { Marker, Polygon } from 'react-native-maps';
+import { useAppSelector } from '../../store/hooks';
+import { LEVEL_TONES, useTheme } from '../../theme/theme';
+import { Button } from '../ui/Button';
+import { Text } from '../ui/Text';
+import { boundsToShow, highestLast, warningAt, type AreaMapProps } from './area-map';
+
+/** Android crashes on a map without a Google Maps key. */
+export const hasMap = Platform.OS !== 'android' || Constants.expoConfig?.extra?.hasGoogleMapsKey === true;
+
+const coordinateOf = ({ lat, lon }: Point) => ({ latitude: lat, longitude: lon });
+const pathOf = (ring: Ring) => ring.map(([lon, lat]) => coordinateOf({ lat, lon }));
+
+export function AreaMap({ warnings, marker, height, onWarningPress, onPointPress }: AreaMapProps) {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const online = useAppSelector((state) => state.status.online);
+  const frame = [styles.frame, { backgroundColor: theme.mapGround }, height ? { height } : styles.fill];
+
+  if (!hasMap || !online) {
+    return (
+      <View style={[frame, styles.fallback]}>
+        <Text kind="meta">{t('map.unavailable')}</Text>
+        {onWarningPress &&
+          warnings.map(({ id, level, headline }) => (
+            <Button key={id} kind="link" label={`${t(`levels.${level}`)}: ${headline}`} onPress={() => onWarningPress(id)} />
+          ))}
+      </View>
+    );
+  }
+
+  const [west, south, east, north] = boundsToShow({ warnings, marker });
+  return (
+    <View style={frame}>
+      <MapView
+        style={styles.fill}
+        region={{
+          latitude: (south + north) / 2,
+          longitude: (west + east) / 2,
+          latitudeDelta: north - south,
+          longitudeDelta: east - west,
+        }}
+        toolbarEnabled={false}
+        onPress={({ nativeEvent: { coordinate } }) => {
+          const point = { lat: coordinate.latitude, lon: coordinate.longitude };
+          const warning = warningAt(warnings, point);
+          if (warning) onWarningPress?.(warning.id);
+          onPointPress?.(point);
+        }}
+      >
+        {highestLast(warnings).flatMap(({ id, level, polygon, center }) => {
+          const { fill } = LEVEL_TONES[level];
+          if (!polygon)
+            return <Marker key={id} coordinate={coordinateOf(center)} pinColor={fill} onPress={() => onWarningPress?.(id)} />;
+          return polygonsOf(polygon).map(([outer = [], ...holes], part) => (
+            <Polygon
+              key={id + part}
+              coordinates={pathOf(outer)}
+              holes={holes.map(pathOf)}
+              strokeColor={fill}
+              strokeWidth={2}
+              fillColor={`${fill}55`}
+              zIndex={level}
+            />
+          ));
+        })}
+        {marker && <Marker coordinate={coordinateOf(marker)} pinColor={theme.accent} />}
+      </MapView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { borderRadius: 16, overflow: 'hidden' },
+  fill: { flex: 1 },
+  fallback: { alignItems: 'center', justifyContent: 'center', padding: 16 },
+});

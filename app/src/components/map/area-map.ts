@@ -1,0 +1,42 @@
+import {
+  boundsAround,
+  boundsOf,
+  byUrgency,
+  contains,
+  polygonsOf,
+  type Bounds,
+  type Point,
+  type Position,
+  type Warning,
+} from '@disaster-warning/core';
+
+export type AreaMapProps = {
+  warnings: Warning[];
+  /** The phone's coarse position, or a picked point. */
+  marker?: Point | null;
+  /** Without it the map takes the room that is left. */
+  height?: number;
+  onWarningPress?: (id: string) => void;
+  onPointPress?: (point: Point) => void;
+};
+
+const GERMANY: Bounds = [5.8, 47.2, 15.1, 55.1];
+const LEAST_SPAN_M = 6000;
+
+export const highestLast = (warnings: Warning[]) => [...warnings].sort(byUrgency).reverse();
+
+/** Apple's map reports taps in holes and on every overlapping polygon, so taps are tested here. */
+export const warningAt = (warnings: Warning[], point: Point) =>
+  [...warnings].sort(byUrgency).find(({ polygon }) => polygon && contains(polygon, point));
+
+export function boundsToShow({ warnings, marker }: Pick<AreaMapProps, 'warnings' | 'marker'>): Bounds {
+  const corners = [...warnings.map(({ center }) => center), ...(marker ? [marker] : [])].flatMap((point): Position[] => {
+    const [west, south, east, north] = boundsAround(point, LEAST_SPAN_M);
+    return [
+      [west, south],
+      [east, north],
+    ];
+  });
+  const borders = warnings.flatMap(({ polygon }) => (polygon ? polygonsOf(polygon).flat(2) : []));
+  return corners.length > 0 ? boundsOf([...corners, ...borders]) : GERMANY;
+}

@@ -1,0 +1,54 @@
+import { useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { pageTray } from '../../notifications/page-tray';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { showToast } from '../../store/status.slice';
+import { COLUMN, LEVEL_TONES, useTheme } from '../../theme/theme';
+import { Row } from './Card';
+import { IconButton } from './Icon';
+import { Text } from './Text';
+
+export function Toast() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const toast = useAppSelector((state) => state.status.toast);
+  if (!toast) return null;
+  return (
+    <Snackbar key={toast} visible duration={5000} onDismiss={() => dispatch(showToast(null))} wrapperStyle={styles.toast}>
+      {t(toast)}
+    </Snackbar>
+  );
+}
+
+/** The browser's latest notification. Closing it shows the one before. */
+export function PageAlert() {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const [alert] = useSyncExternalStore(pageTray.subscribe, pageTray.all);
+  if (!alert) return null;
+  const tone = alert.data.kind === 'warning' ? LEVEL_TONES[alert.data.level] : theme.unknown;
+  return (
+    <View role="alert" style={styles.alert}>
+      <Row style={[styles.box, { backgroundColor: tone.fill }]}>
+        <Pressable role="button" onPress={() => pageTray.tap(alert)} style={styles.text}>
+          <Text kind="title" color={tone.onFill}>
+            {alert.title}
+          </Text>
+          <Text kind="meta" color={tone.onFill} numberOfLines={3}>
+            {alert.body}
+          </Text>
+        </Pressable>
+        <IconButton name="close" label={t('common.close')} tone={tone} onPress={() => pageTray.remove(alert.id)} />
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: { bottom: 72 },
+  alert: { position: 'absolute', top: 8, left: 8, right: 8 },
+  box: { ...COLUMN, borderRadius: 20, padding: 14, boxShadow: '0 4px 16px rgba(0, 0, 0, 0.35)' },
+  text: { flex: 1 },
+});

@@ -1,0 +1,31 @@
+import { LEVELS } from '@disaster-warning/core';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { AreaMap } from '../../../components/map/AreaMap';
+import { Row } from '../../../components/ui/Card';
+import { LevelPill } from '../../../components/ui/Pill';
+import { Screen } from '../../../components/ui/Screen';
+import { useAppSelector } from '../../../store/hooks';
+import { selectListedWarnings } from '../../../store/selectors';
+
+export function MapScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { cellLat: lat, cellLon: lon } = useAppSelector((state) => state.location);
+  // A warning known only from its push has no area yet.
+  const warnings = useAppSelector(selectListedWarnings).filter(({ polygon, revision }) => polygon ?? revision);
+  return (
+    <Screen title={t('tabs.Map')} subtitle={t('map.subtitle')} icon="map" scrolls={false}>
+      <AreaMap
+        warnings={warnings}
+        marker={lat === null || lon === null ? null : { lat, lon }}
+        onWarningPress={(id) => navigation.navigate('WarningDetail', { id })}
+      />
+      <Row style={{ flexWrap: 'wrap', justifyContent: 'center', gap: 6 }}>
+        {LEVELS.map((level) => (
+          <LevelPill key={level} level={level} />
+        ))}
+      </Row>
+    </Screen>
+  );
+}

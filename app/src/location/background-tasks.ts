@@ -1,0 +1,31 @@
+import type { LocationObject } from 'expo-location';
+import { defineTask } from 'expo-task-manager';
+import { flushStore, openStore } from '../runtime';
+import { sendRegistrationIfQueued } from '../sync/registration';
+import type { Fix } from '../store/location.slice';
+import { fixOf } from './fix';
+import { handleFix } from './fixes';
+import { currentFix, GEOFENCES_TASK, UPDATES_TASK } from './locator';
+
+// Android gives a task 15 seconds, and the state must be saved within them.
+const BUDGET_MS = 12_000;
+
+async function wake(readFixes: () => Promise<Fix[]>) {
+  const store = await openStore();
+  const work = Promise.allSettled([
+    readFixes().then((fixes) => Promise.all(fixes.map((fix) => store.dispatch(handleFix(fix))))),
+    store.dispatch(sendRegistrationIfQueued()),
+  ]);
+  await new Promise((resolve) => {
+    const timer = setTimeout(resolve, BUDGET_MS);
+    void work.then(resolve).then(() => clearTimeout(timer));
+  });
+  await flushStore();
+}
+
+defineTask<{ locations?: LocationObject[] } | null>(UPDATES_TASK, ({ data }) =>
+  wake(async () => data?.locations?.map(fixOf) ?? []),
+);
+
+// A geofence event carries its region, not a position.
+defineTask(GEOFENCES_TASK, () => wake(async () => [await currentFix()]));

@@ -1,0 +1,66 @@
+import { distanceM } from '@disaster-warning/core';
+import { isLocating, moved, surroundingsFound, type Fix } from '../store/location.slice';
+import type { AppThunk } from '../store/store';
+import { refreshNearby } from '../sync/refresh';
+import { sendRegistrationIfQueued } from '../sync/registration';
+import { alertIfInside, selectEntryCandidates } from './entry-alerts';
+import { planGeofences } from './geofences';
+import { locator } from './locator';
+import { forgetOutlines, holdOutlinesAround, postalAreaAt } from './outline-cache';
+
+const FETCH_AFTER_M = 500;
+const FETCH_AFTER_MS = 15 * 60_000;
+
+type Task = AppThunk<Promise<void>>;
+
+const pickPostalCode = (): Task => async (dispatch, getState) => {
+  const { position } = getState().location;
+  const area = position ? await postalAreaAt(position) : 'unknown';
+  // Without outlines the last code stays registered: a warning too many is better than none.
+  if (area === 'unknown' || position !== getState().location.position) return;
+  if (area === 'abroad') dispatch(surroundingsFound({ postalCode: null, town: null, abroad: true }));
+  else dispatch(surroundingsFound({ postalCode: area.postalCode, town: area.name, abroad: false }));
+};
+
+export const placeGeofences = (): Task => async (_, getState) => {
+  const { position, permission } = getState().location;
+  if (!position || permission !== 'background') return;
+  const area = await postalAreaAt(position);
+  const warned = selectEntryCandidates(getState()).flatMap(({ id, polygon }) => (polygon ? [{ id, polygon }] : []));
+  if (position !== getState().location.position) return;
+  // The system refuses geofences without precise location; ordinary fixes go on.
+  await locator
+    .setGeofences(planGeofences(position, typeof area === 'string' ? null : area.outline, warned))
+    .catch(() => undefined);
+};
+
+/** Fetches the warnings and outlines around the phone, after 500 m or 15 minutes. */
+const fetchSurroundingsIfDue = (): Task => async (dispatch, getState) => {
+  const { position, lastFetch } = getState().location;
+  if (!position) return;
+  const at = Date.now();
+  if (lastFetch && distanceM(lastFetch.position, position) < FETCH_AFTER_M && Math.abs(at - lastFetch.at) < FETCH_AFTER_MS)
+    return;
+  const answer = await dispatch(refreshNearby());
+  if (!answer) return;
+  await dispatch(alertIfInside());
+  if (await holdOutlinesAround(position, answer.outlinesVersion)) dispatch(surroundingsFound({ lastFetch: { position, at } }));
+  if (!isLocating(getState().location)) return forgetOutlines();
+  await dispatch(pickPostalCode());
+  await dispatch(alertIfInside());
+};
+
+/** All that a fix sets off, for the screens and the background task alike. The cache is tested before any network use. */
+export const handleFix =
+  (fix: Fix): Task =>
+  async (dispatch, getState) => {
+    const { location } = getState();
+    if (!isLocating(location)) return;
+    const knownAt = location.updatedAt ? Date.parse(location.updatedAt) : 0;
+    const isLate = fix.at < knownAt && knownAt <= Date.now();
+    if (!isLate) dispatch(moved(fix));
+    await dispatch(pickPostalCode());
+    await dispatch(alertIfInside(fix));
+    await Promise.all([dispatch(placeGeofences()), dispatch(sendRegistrationIfQueued()), dispatch(fetchSurroundingsIfDue())]);
+    await Promise.all([dispatch(placeGeofences()), dispatch(sendRegistrationIfQueued())]);
+  };

@@ -1,0 +1,17 @@
+import type { Point } from '@disaster-warning/core';
+import type { Fix, LocationAccess } from '../store/location.slice';
+
+export type Geofence = { id: string; center: Point; radiusM: number; wakesOn: 'enter' | 'exit' };
+
+/** The system's location service. */
+export type Locator = {
+  worksInBackground: boolean;
+  readAccess(): Promise<LocationAccess>;
+  askWhileUsing(): Promise<void>;
+  askAlways(): Promise<void>;
+  openSettings(): Promise<void>;
+  /** Reports the position now and as it changes, until the returned function is called. */
+  watch(onFix: (fix: Fix) => void): () => void;
+  setBackgroundUpdates(on: boolean): Promise<void>;
+  setGeofences(geofences: Geofence[]): Promise<void>;
+};

@@ -1,0 +1,25 @@
+import { startLocation } from './location/watch';
+import { listenForPushes } from './notifications/listen';
+import type { PushChannel } from './notifications/types';
+import { loadStore } from './store/persistence';
+import type { AppStore } from './store/store';
+import { keepInStep } from './sync/keep-in-step';
+
+let opened: ReturnType<typeof loadStore> | undefined;
+
+/** The one store of this process, so that the screens and the background tasks never overwrite each other. */
+export const openStore = async () => (await (opened ??= loadStore())).store;
+
+export const flushStore = async () => (await opened)?.flush();
+
+/** Forgets the store, as the end of the process does. */
+export async function closeStore() {
+  await flushStore();
+  opened = undefined;
+}
+
+/** Starts all that runs while the app is open. Returns its stop. */
+export function startRuntime(store: AppStore, channel: PushChannel) {
+  const stops = [listenForPushes(store, channel), keepInStep(store), startLocation(store)];
+  return () => stops.forEach((stop) => stop());
+}

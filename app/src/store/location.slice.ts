@@ -1,0 +1,77 @@
+import { cellOf, pointSchema, postalCodeSchema, type Point } from '@disaster-warning/core';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { z } from 'zod';
+
+const accessSchema = z.object({
+  permission: z.enum(['none', 'foreground', 'background', 'denied']),
+  approximate: z.boolean(),
+  servicesOn: z.boolean(),
+});
+export type LocationAccess = z.infer<typeof accessSchema>;
+
+export const locationStateSchema = accessSchema.extend({
+  enabled: z.boolean(),
+  postalCode: postalCodeSchema.nullable(),
+  town: z.string().nullable(),
+  abroad: z.boolean(),
+  /** Exact, and never sent. */
+  position: pointSchema.nullable(),
+  /** Where the phone was until `updatedAt`, to tell whether a push found it inside an area. */
+  previousPosition: pointSchema.nullable(),
+  cellLat: z.number().nullable(),
+  cellLon: z.number().nullable(),
+  accuracyM: z.number().nullable(),
+  updatedAt: z.string().nullable(),
+  /** Where and when the surroundings were last fetched. */
+  lastFetch: z.object({ position: pointSchema, at: z.number() }).nullable(),
+});
+export type LocationState = z.infer<typeof locationStateSchema>;
+
+export type Fix = { position: Point; accuracyM: number | null; at: number };
+
+const nowhere = {
+  postalCode: null,
+  town: null,
+  abroad: false,
+  position: null,
+  previousPosition: null,
+  cellLat: null,
+  cellLon: null,
+  accuracyM: null,
+  updatedAt: null,
+  lastFetch: null,
+};
+
+const initialState: LocationState = { enabled: false, permission: 'none', approximate: false, servicesOn: true, ...nowhere };
+
+export const isGranted = ({ permission }: Pick<LocationAccess, 'permission'>) =>
+  permission === 'foreground' || permission === 'background';
+
+export const isLocating = (state: LocationState) => state.enabled && isGranted(state);
+
+type Found = Partial<Pick<LocationState, 'postalCode' | 'town' | 'abroad' | 'lastFetch'>>;
+
+const slice = createSlice({
+  name: 'location',
+  initialState,
+  reducers: {
+    locationSwitched: (state, { payload: enabled }: PayloadAction<boolean>) => ({ ...state, enabled, ...(!enabled && nowhere) }),
+    accessChecked: (state, { payload }: PayloadAction<LocationAccess>) => ({
+      ...state,
+      ...payload,
+      ...(!isGranted(payload) && nowhere),
+    }),
+    // Both can arrive after location was switched off, and must not bring the position back.
+    moved(state, { payload: { position, accuracyM, at } }: PayloadAction<Fix>) {
+      if (!isLocating(state)) return;
+      const updatedAt = new Date(at).toISOString();
+      Object.assign(state, { previousPosition: state.position, position, ...cellOf(position), accuracyM, updatedAt });
+    },
+    surroundingsFound(state, { payload }: PayloadAction<Found>) {
+      if (isLocating(state)) Object.assign(state, payload);
+    },
+  },
+});
+
+export const locationReducer = slice.reducer;
+export const { locationSwitched, accessChecked, moved, surroundingsFound } = slice.actions;

@@ -1,0 +1,70 @@
+import type { PushedWarning } from '@disaster-warning/core';
+import { tray } from '../notifications/tray';
+import { fetchNearby, fetchWarnings } from '../services/warnings.service';
+import { logNotified } from '../store/notified.slice';
+import { selectAreaCodes, selectListedWarnings } from '../store/selectors';
+import { statusChanged } from '../store/status.slice';
+import type { AppThunk, RootState } from '../store/store';
+import { codesListed, nearbyListed, warningPushed } from '../store/warnings.slice';
+import { inTurn } from './in-turn';
+
+const oneAtATime = inTurn();
+const held = ({ warnings }: RootState, scope: 'listed' | 'nearby') => warnings[scope].flatMap((id) => warnings.byId[id] ?? []);
+
+export const reportFailure = (): AppThunk => (dispatch, getState) => {
+  const { online, serverTrouble } = getState().status;
+  if (online && !serverTrouble) dispatch(statusChanged({ serverTrouble: true, toast: 'common.serverError' }));
+};
+
+/** Takes what no location needs any more out of the tray. */
+export const tidyTray =
+  (shownBefore: number): AppThunk<Promise<void>> =>
+  async (_, getState) => {
+    for (const { id, shownAt } of await tray.presented()) {
+      const isNeeded = selectListedWarnings(getState()).some((warning) => warning.id === id || warning.formerIds.includes(id));
+      if (!isNeeded && shownAt < shownBefore) await tray.dismiss(id);
+    }
+  };
+
+let waiting: Promise<void> | undefined;
+
+/** Fetches the warnings of all monitored codes. Calls made while one waits its turn share it. A failure keeps the lists. */
+export const refresh = (): AppThunk<Promise<void>> => (dispatch, getState) =>
+  (waiting ??= oneAtATime(async () => {
+    waiting = undefined;
+    const [codes, askedAt] = [selectAreaCodes(getState()), Date.now()];
+    try {
+      dispatch(codesListed({ ...(await fetchWarnings(codes, held(getState(), 'listed'))), codes, askedAt }));
+      dispatch(statusChanged({ serverTrouble: false, now: Date.now() }));
+    } catch {
+      return dispatch(reportFailure());
+    }
+    await dispatch(tidyTray(askedAt));
+  }));
+
+/** Fetches the warnings around the phone's cell. */
+export const refreshNearby = (): AppThunk<Promise<{ outlinesVersion: string } | void>> => (dispatch, getState) =>
+  oneAtATime(async () => {
+    const { postalCode, cellLat, cellLon } = getState().location;
+    if (cellLat === null || cellLon === null) return;
+    const askedAt = Date.now();
+    const answer = await fetchNearby({ postalCode, cellLat, cellLon }, held(getState(), 'nearby')).catch(() =>
+      dispatch(reportFailure()),
+    );
+    if (!answer || !getState().location.position) return;
+    dispatch(nearbyListed({ ...answer, askedAt }));
+    return { outlinesVersion: answer.headers['outlines-version'] };
+  });
+
+export const refreshAll = (): AppThunk<Promise<unknown>> => (dispatch) =>
+  Promise.all([dispatch(refresh()), dispatch(refreshNearby())]);
+
+export const receivePush =
+  (pushed: PushedWarning, shownAt: number): AppThunk =>
+  (dispatch, getState) => {
+    const { id: warningId, updatedAt, level, postalCode } = pushed;
+    const locationKey = getState().places.find((place) => place.postalCode === postalCode)?.id ?? 'push';
+    dispatch(logNotified({ warningId, updatedAt, level, locationKey, notifiedAt: new Date(shownAt).toISOString() }));
+    dispatch(warningPushed({ pushed, at: Date.now() - 1 }));
+    void dispatch(refresh());
+  };

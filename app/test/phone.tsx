@@ -1,0 +1,64 @@
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import App from '../App';
+import { closeStore } from '../src/runtime';
+import { present, system } from './system';
+
+configure({ asyncUtilTimeout: 15_000 });
+
+export const press = async (name) => fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+export const openTab = async (name) => fireEvent.press(await screen.findByLabelText(name));
+export const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+export const flip = async (label, value) => fireEvent(await screen.findByLabelText(label), 'valueChange', value);
+export const pull = async () => (await openTab('Warnings'), press('Refresh'));
+export const setOnline = (isConnected) => act(async () => system.listeners.network({ isConnected }));
+
+export async function install(pushChannel) {
+  render(<App pushChannel={pushChannel} />);
+  for (const step of ['Next', 'Not now', 'Not now']) await press(step);
+}
+
+export async function kill() {
+  screen.unmount();
+  system.listeners = {};
+  await closeStore();
+}
+
+export async function restart() {
+  await kill();
+  render(<App />);
+}
+
+export async function fillPlace(label, postalCode) {
+  await openTab('Places');
+  await press('Add place');
+  await type('Label', label);
+  await type('Postal code', postalCode);
+  await press('Save');
+}
+
+export async function addPlace(label, postalCode) {
+  await fillPlace(label, postalCode);
+  await screen.findByLabelText(`Warn for ${label}`);
+}
+
+/** Waits until the server has sent this phone a number of pushes, and hands it the last as the system would. */
+export async function receivePush(server, count = 1) {
+  const { payload, headers } = await waitFor(async () =>
+    (await server.get(`pushes?token=${system.token}`)).slice(count - 1).reduce((only) => only),
+  );
+  const isIos = Platform.OS === 'ios';
+  const { title, tag = headers['apns-collapse-id'] } = isIos ? payload.aps.alert : payload.message.android.notification;
+  const content = { title, data: isIos ? payload.body : JSON.parse(payload.message.data.body) };
+  const trigger = { type: 'push' };
+  await act(async () => {
+    const behaviour = await system.listeners.push?.({ request: { content, trigger } });
+    if (behaviour?.shouldShowBanner !== false) present(tag, content, trigger, isIos);
+  });
+}
+
+export const tapNotification = () => act(async () => system.listeners.tap({ notification: system.tray.shift() }));
+
+export const readingAt = (latitude, longitude) =>
+  (system.reading = { coords: { latitude, longitude, accuracy: 50 }, timestamp: Date.now() });
+export const moveTo = (...position) => act(async () => system.listeners.position(readingAt(...position)));
