@@ -2,7 +2,10 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
-const forbid = (files, group, message) => ({ files, rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] } });
+const forbid = (files, group, message) => ({
+  files,
+  rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
+});
 const APP = ['@disaster-warning/app', '**/app/src/**'];
 const SERVER = ['@disaster-warning/server', '**/server/src/**'];
 

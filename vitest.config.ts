@@ -1,5 +1,5 @@
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
-  test: { include: ['{core,server}/**/*.test.ts'], testTimeout: 60_000, hookTimeout: 60_000 },
+  test: { include: ['{core,server,scripts}/**/*.test.ts'], testTimeout: 60_000, hookTimeout: 60_000 },
 });

@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
-const { APP_ID = 'org.example.disasterwarning', GOOGLE_MAPS_API_KEY, GOOGLE_SERVICES_FILE } = process.env;
+const APP_ID = process.env.APP_ID ?? 'org.example.disasterwarning';
+const GOOGLE_MAPS_API_KEY = process.env.GOOGLE_MAPS_API_KEY;
 const NAVY = '#0B013B';
 
 const PURPOSES = {
@@ -29,7 +30,7 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: APP_ID, entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true } },
   android: {
     package: APP_ID,
-    googleServicesFile: GOOGLE_SERVICES_FILE,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     // A backup would carry the position and the installId off the phone.
     allowBackup: false,
     adaptiveIcon: {

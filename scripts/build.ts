@@ -21,12 +21,14 @@ const STEPS = [
     name: 'browser app',
     inputs: ['core/src', 'app/src', 'app/assets', 'app/generated', 'app/App.tsx', 'app/index.ts', 'app/app.config.ts'],
     outputs: ['dist/web'],
-    command: 'expo export app --platform web --output-dir ../dist/web',
+    command: 'npm exec --workspace app -- expo export --platform web --output-dir ../dist/web',
   },
 ];
 
 const filesIn = (path: string): string[] =>
-  statSync(path).isFile() ? [path] : readdirSync(path).flatMap((name) => (/__tests__|\.test\./.test(name) ? [] : filesIn(join(path, name))));
+  statSync(path).isFile()
+    ? [path]
+    : readdirSync(path).flatMap((name) => (/__tests__|\.test\./.test(name) ? [] : filesIn(join(path, name))));
 
 function fingerprint(inputs: string[]) {
   const hash = createHash('sha256');
