@@ -67,7 +67,9 @@ export function openGeography({ settings }: { settings: Settings }) {
     if (!center) return undefined;
 
     const [reached, touched] = [new Set(named), new Set(named)];
+    await breathe();
     const overlap = polygons.length > 0 && overlapWith(polygons);
+    await breathe();
     let breathedAt = performance.now();
     for (const { outline, bounds, codes } of overlap ? outlinesIn(boundsOfPolygons(polygons)) : []) {
       const found = overlap && overlap(outline, bounds);

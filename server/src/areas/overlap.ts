@@ -18,7 +18,18 @@ export function overlapWith(warned: Ring[][]) {
   const ownRows = scan(warned, ownStep);
   const warnedArea = areaOf(ownRows, ownStep);
 
+  /** Most outlines under a large warning lie wholly inside it, and need no scan of their own. */
+  function fills([west, south, east, north]: Bounds) {
+    for (let row = Math.floor(south / ownStep); row <= Math.ceil(north / ownStep); row++) {
+      const spans = ownRows.get(row) ?? [];
+      const next = spans.findIndex((end) => end > west);
+      if (next % 2 !== 1 || spans[next]! < east) return false;
+    }
+    return true;
+  }
+
   return (outline: Shape, bounds: Bounds): 'reaches' | 'touches' | 'apart' => {
+    if (fills(bounds)) return 'reaches';
     const [west, south, east, north] = bounds;
     const near = parts.filter(({ bounds: [w, s, e, n] }) => w <= east && e >= west && s <= north && n >= south);
     if (near.length === 0) return 'apart';

@@ -1,3 +1,4 @@
+import type { ComponentProps, ComponentType, PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
@@ -9,7 +10,6 @@ import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { switchPlace, type Place } from '../../../store/places.slice';
 import { selectAreaCodes } from '../../../store/selectors';
 import { useTheme } from '../../../theme/theme';
-import type { ComponentProps, ComponentType, PropsWithChildren } from 'react';
 
 // Its types leave out the children.
 const SwipeRow = UntypedSwipeRow as unknown as ComponentType<PropsWithChildren<ComponentProps<typeof UntypedSwipeRow>>>;
@@ -24,7 +24,7 @@ export function PlaceRow({ place, onEdit, onDelete }: { place: Place; onEdit: ()
     (state) => selectAreaCodes(state).includes(postalCode) !== state.device.registeredCodes.includes(postalCode),
   );
   return (
-    <SwipeRow rightOpenValue={-PANEL_WIDTH} disableRightSwipe>
+    <SwipeRow rightOpenValue={-PANEL_WIDTH} disableRightSwipe recalculateHiddenLayout>
       <View aria-hidden style={[styles.behind, { backgroundColor: theme.error }]}>
         <Pressable tabIndex={-1} onPress={onDelete} style={styles.panel}>
           <Icon name="trash" size={24} color={theme.card} />
