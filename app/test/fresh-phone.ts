@@ -1,9 +1,11 @@
 import { afterEach, beforeEach, expect } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, waitFor } from '@testing-library/react-native';
+import { act, configure, waitFor } from '@testing-library/react-native';
 import { closeStore } from '../src/runtime';
 import { startServer } from './server';
 import { resetSystem } from './system';
+
+configure({ asyncUtilTimeout: 15_000 });
 
 /** Gives each test of the importing file a new phone and a new server. */
 export const server = {};

@@ -1,10 +1,8 @@
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import App from '../App';
 import { closeStore } from '../src/runtime';
 import { present, system } from './system';
-
-configure({ asyncUtilTimeout: 15_000 });
 
 export const press = async (name) => fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
 export const openTab = async (name) => fireEvent.press(await screen.findByLabelText(name));

@@ -30,6 +30,7 @@ export type Poller = ReturnType<typeof startPoller>;
 export function startPoller({ settings, follower, log }: { settings: Settings; follower: Follower; log: Log }) {
   const stop = new AbortController();
   const queue = new PQueue({ concurrency: 8 });
+  let hasCaughtUp = false;
   const reading = new Set<string>();
   const rejected = new Map<string, { list: string; reason: string }>();
   const lists = Object.keys(settings.FEED_URL === 'off' ? {} : LISTS).map((name) => ({
@@ -112,7 +113,9 @@ export function startPoller({ settings, follower, log }: { settings: Settings; f
   return {
     status() {
       const oldest = Math.min(...lists.map(({ succeededAt }) => succeededAt));
-      const isStale = Date.now() - oldest > STALE_AFTER_MS + settings.FEED_POLL_SECONDS * 1000;
+      // Until the first lists' messages are read, an empty answer would be a false "No warnings".
+      hasCaughtUp ||= oldest > 0 && reading.size === 0;
+      const isStale = !hasCaughtUp || Date.now() - oldest > STALE_AFTER_MS + settings.FEED_POLL_SECONDS * 1000;
       return {
         state: lists.length === 0 ? ('off' as const) : isStale ? ('stale' as const) : ('ok' as const),
         ok: lists.every(({ failing, succeededAt }) => !failing && succeededAt > 0),

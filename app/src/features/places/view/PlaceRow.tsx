@@ -1,4 +1,4 @@
-import type { ComponentProps, ComponentType, PropsWithChildren } from 'react';
+import { useRef, type ComponentProps, type ComponentType, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
@@ -23,8 +23,16 @@ export function PlaceRow({ place, onEdit, onDelete }: { place: Place; onEdit: ()
   const isPending = useAppSelector(
     (state) => selectAreaCodes(state).includes(postalCode) !== state.device.registeredCodes.includes(postalCode),
   );
+  // In a browser, a swipe with the mouse ends in a click.
+  const swiped = useRef(false);
   return (
-    <SwipeRow rightOpenValue={-PANEL_WIDTH} disableRightSwipe recalculateHiddenLayout>
+    <SwipeRow
+      swipeGestureBegan={() => (swiped.current = true)}
+      swipeGestureEnded={() => setTimeout(() => (swiped.current = false))}
+      rightOpenValue={-PANEL_WIDTH}
+      disableRightSwipe
+      recalculateHiddenLayout
+    >
       <View aria-hidden style={[styles.behind, { backgroundColor: theme.error }]}>
         <Pressable tabIndex={-1} onPress={onDelete} style={styles.panel}>
           <Icon name="trash" size={24} color={theme.card} />
@@ -36,7 +44,11 @@ export function PlaceRow({ place, onEdit, onDelete }: { place: Place; onEdit: ()
       <View>
         <Card edge={enabled ? theme.accent : theme.border}>
           <Row>
-            <Pressable role="button" onPress={onEdit} style={({ pressed }) => [styles.about, pressed && styles.pressed]}>
+            <Pressable
+              role="button"
+              onPress={() => swiped.current || onEdit()}
+              style={({ pressed }) => [styles.about, pressed && styles.pressed]}
+            >
               <Text kind="title">{label}</Text>
               <Text kind="meta">{postalCode}</Text>
               {isPending && <Text kind="label">{t('places.pending')}</Text>}
