@@ -74,7 +74,9 @@ const joined = codes.map(([code, names]) => {
       nearest(namedAlike(stem(name)), anchor, SAME_REGION_M) ??
       (town && municipalityAt(town)) ??
       (named(name).length === 1 ? named(name)[0] : undefined);
-    if (part) parts.add(part);
+    // A merged municipality is often named after its parts.
+    const found = part ? [part] : name.split(/[-/]/).map((piece) => nearest(namedAlike(stem(piece)), anchor, SAME_REGION_M / 2));
+    for (const each of found) if (each) parts.add(each);
   }
   if (parts.size === 0) parts.add(nearest(municipalities, stationsOf(code)[0] ?? anchor)!);
   const station = stationsOf(code).find((each) => [...parts].some(({ outline }) => contains(outline, each)));
