@@ -153,3 +153,24 @@ test('a deletion during an outage survives a restart, and reaches the server', a
   await press('Try again');
   await expectRegistered({ areaCodes: ['80331'] });
 });
+
+test('a registration that the server refuses is shown and not sent again', async () => {
+  await watchHome();
+  await server.fail(400);
+  await openTab('Places');
+  await flip('Warn for Home', false);
+  await openTab('Warnings');
+  await screen.findByText(/refused your places/);
+  await server.fail(null);
+  await setOnline(false);
+  await screen.findByText(/^Last updated \d\d:\d\d$/);
+  await setOnline(true);
+  await settle();
+  expect(await server.registration()).toMatchObject({ areaCodes: ['10115'] });
+});
+
+test('silent delivery shows a banner', async () => {
+  system.notifications.ios = { allowsSound: false };
+  await install();
+  expect(await screen.findByText('Notifications arrive silently')).toBeOnTheScreen();
+});
